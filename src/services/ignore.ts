@@ -1,0 +1,4 @@
+/** For a failure that changes nothing the user sees. */
+export function ignore(): undefined {
+  return undefined;
+}
