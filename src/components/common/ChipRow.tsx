@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { sidesOf, type Pane } from '../../hooks/useLayout';
+import { space } from '../../theme/metrics';
+
+interface Props {
+  pane: Pane;
+  children: ReactNode;
+}
+
+export function ChipRow({ pane, children }: Props): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={[styles.chips, sidesOf(pane)]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm },
+});

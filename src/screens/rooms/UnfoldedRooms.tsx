@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ControlsPanel } from '../../components/panel/ControlsPanel';
+import { RoomNavigator } from '../../components/rooms/RoomNavigator';
+import { RoomPills } from '../../components/rooms/RoomPills';
+import { clamp } from '../../domain/range';
+import { useGutter, useWindowPane } from '../../hooks/useLayout';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme/metrics';
+import { HomeHeader } from './HomeHeader';
+
+/** The navigator and the controls side by side. */
+export function UnfoldedRooms(): ReactNode {
+  const { border } = useTheme();
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  const whole = useWindowPane();
+  const [navigatorHeight, setNavigatorHeight] = useState(useWindowDimensions().height / 2);
+
+  const usable = whole.width - insets.left - insets.right;
+  const split = insets.left + Math.round(clamp(usable * 0.42, 300, 520));
+  const first = { ...whole, width: split, right: gutter };
+  const second = { ...whole, width: whole.width - split, left: gutter };
+  const titleSpace = {
+    paddingTop: Math.max(insets.top, space.sm) + space.xs,
+    paddingBottom: space.sm,
+  };
+
+  return (
+    <View testID="side-by-side" style={styles.panes}>
+      <View style={{ width: split, paddingBottom: Math.max(insets.bottom, space.sm) }}>
+        <HomeHeader pane={first} />
+        <View
+          style={styles.navigator}
+          onLayout={({ nativeEvent }) => setNavigatorHeight(nativeEvent.layout.height)}
+        >
+          <RoomNavigator pane={first} height={navigatorHeight} />
+        </View>
+        <RoomPills pane={first} />
+      </View>
+      <ControlsPanel
+        pane={second}
+        frameTitle={(title) => <View style={titleSpace}>{title}</View>}
+      />
+      <View style={[styles.crease, { left: split, backgroundColor: border }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  navigator: { flex: 1, overflow: 'hidden' },
+  crease: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+});
