@@ -5,7 +5,9 @@ import { t } from '.';
 
 export const UNKNOWN = '–';
 
-export function joinParts(parts: (string | false | null | undefined)[], separator = ' · '): string {
+type Parts = (string | false | null | undefined)[];
+
+export function joinParts(parts: Parts, separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
 
@@ -26,25 +28,25 @@ function powerText(accessory: LiveAccessory): string {
 }
 
 /** What a thermostat measures and does, without its settings. */
-export function climateText(thermostat: LiveAccessory, unit: TemperatureUnit): string {
+export function climateParts(thermostat: LiveAccessory, unit: TemperatureUnit): Parts {
   const value = temperatureText(valueOf(thermostat, 'currentTemp'), unit);
   const work = valueOf(thermostat, 'hvacState');
-  return joinParts([
+  return [
     has(thermostat, 'currentTemp') && t('thermostat.now', { value }),
     work !== null && work !== 'idle' && t(`state.${work}`),
-  ]);
+  ];
 }
 
-function thermostatText(thermostat: LiveAccessory, unit: TemperatureUnit): string {
+function thermostatParts(thermostat: LiveAccessory, unit: TemperatureUnit): Parts {
   const mode = valueOf(thermostat, 'hvacMode');
   const setpoints = setpointsOf(thermostat).map((type) =>
     temperatureText(valueOf(thermostat, type), unit),
   );
-  return joinParts([
+  return [
     mode && t(`thermostat.mode.${mode}`),
     setpoints.join('–'),
-    climateText(thermostat, unit),
-  ]);
+    ...climateParts(thermostat, unit),
+  ];
 }
 
 function blindText(blind: LiveAccessory): string {
@@ -58,7 +60,7 @@ function blindText(blind: LiveAccessory): string {
     : t('blind.partlyOpen', { value: percentText(position) });
 }
 
-function sensorText(sensor: LiveAccessory, unit: TemperatureUnit): string {
+function sensorParts(sensor: LiveAccessory, unit: TemperatureUnit): Parts {
   const { contact, currentTemp = null, humidity = null, airQuality } = sensor.values;
   const flagText = (type: 'smoke' | 'carbonMonoxide' | 'leak' | 'motion' | 'occupancy'): string => {
     const flag = valueOf(sensor, type);
@@ -69,16 +71,16 @@ function sensorText(sensor: LiveAccessory, unit: TemperatureUnit): string {
   );
   const presence = (['motion', 'occupancy'] as const).filter((type) => has(sensor, type));
 
-  const main = joinParts([
+  const main = [
     ...hazards.map(flagText),
     has(sensor, 'contact') && (contact ? t(`state.${contact}`) : UNKNOWN),
     has(sensor, 'currentTemp') && temperatureText(currentTemp, unit),
     has(sensor, 'humidity') && t('sensor.humidity', { value: percentText(humidity) }),
     has(sensor, 'airQuality') && (airQuality ? t(`sensor.air.${airQuality}`) : UNKNOWN),
-  ]);
+  ].filter(Boolean);
   // An empty room is only worth saying when the device measures nothing else.
-  const notable = main ? presence.filter((type) => valueOf(sensor, type)) : presence;
-  return joinParts([main, ...notable.map(flagText)]);
+  const notable = main.length > 0 ? presence.filter((type) => valueOf(sensor, type)) : presence;
+  return [...main, ...notable.map(flagText)];
 }
 
 function entryText({ values }: LiveAccessory): string {
@@ -90,7 +92,11 @@ function entryText({ values }: LiveAccessory): string {
 }
 
 /** The state that a tile shows under its name. */
-export function stateText(accessory: LiveAccessory, unit: TemperatureUnit): string {
+export function stateText(
+  accessory: LiveAccessory,
+  unit: TemperatureUnit,
+  separator?: string,
+): string {
   switch (accessory.kind) {
     case 'light':
     case 'outlet':
@@ -98,7 +104,7 @@ export function stateText(accessory: LiveAccessory, unit: TemperatureUnit): stri
     case 'fan':
       return powerText(accessory);
     case 'thermostat':
-      return thermostatText(accessory, unit) || UNKNOWN;
+      return joinParts(thermostatParts(accessory, unit), separator) || UNKNOWN;
     case 'blind':
       return blindText(accessory);
     case 'lock':
@@ -108,7 +114,7 @@ export function stateText(accessory: LiveAccessory, unit: TemperatureUnit): stri
     case 'alarm':
       return accessory.values.alarmState ? t(`alarm.${accessory.values.alarmState}`) : UNKNOWN;
     case 'sensor':
-      return sensorText(accessory, unit) || UNKNOWN;
+      return joinParts(sensorParts(accessory, unit), separator) || UNKNOWN;
     case 'camera':
       return t('kind.camera');
     case 'other':
@@ -117,7 +123,7 @@ export function stateText(accessory: LiveAccessory, unit: TemperatureUnit): stri
 }
 
 /** Why the state may not be current, if it may not. */
-export function doubtText({ reachable, checking }: LiveAccessory): string | null {
+function doubtText({ reachable, checking }: LiveAccessory): string | null {
   if (!reachable) return t('state.offline');
   return checking ? t('state.checking') : null;
 }

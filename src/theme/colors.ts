@@ -14,10 +14,9 @@ export const brand = {
   onNavyAmber: '#FFC35C',
   onNavyRed: '#FFB4AE',
   glass: 'rgba(255, 255, 255, 0.15)',
-  glassFaint: 'rgba(255, 255, 255, 0.08)',
+  glassFaint: 'rgba(255, 255, 255, 0.06)',
   /** Dark enough for white text over a white photo. */
   scrim: 'rgba(8, 23, 48, 0.66)',
-  scrimClear: 'rgba(8, 23, 48, 0)',
 } as const;
 
 export const NAVY_GRADIENT = [brand.navy, brand.navyLight] as const;
@@ -31,7 +30,7 @@ export function kindColor(kind: Kind): string {
 export interface Theme {
   scheme: 'light' | 'dark';
   page: string;
-  /** The page colour, with a little of the room showing through. */
+  /** The page colour, with the room showing through. */
   veil: string;
   card: string;
   inset: string;
@@ -50,7 +49,7 @@ export interface Theme {
 export const lightTheme: Theme = {
   scheme: 'light',
   page: '#F4F6FB',
-  veil: 'rgba(244, 246, 251, 0.86)',
+  veil: 'rgba(244, 246, 251, 0.62)',
   card: '#FFFFFF',
   inset: '#EDF1F8',
   border: '#E2E8F0',
@@ -68,7 +67,7 @@ export const lightTheme: Theme = {
 export const darkTheme: Theme = {
   scheme: 'dark',
   page: '#0D1B2A',
-  veil: 'rgba(13, 27, 42, 0.92)',
+  veil: 'rgba(13, 27, 42, 0.7)',
   card: '#132338',
   inset: '#1C3250',
   border: '#233C5E',

@@ -6,14 +6,16 @@ type Track = [string, string, ...string[]];
 
 const CANDLE = Color('#FF9A2E');
 const NEUTRAL = Color('#F7CE5E');
+const COOL = Color('#C5E2FA');
 const DAYLIGHT = Color('#8EC5FF');
 
 /** A lamp's light as a colour that still shows on a white card. */
 export function lampHex(lamp: LampColor): string {
-  if ('hue' in lamp) return Color.hsv(lamp.hue, clamp(lamp.saturation, 35, 80), 96).hex();
+  if ('hue' in lamp) return Color.hsv(lamp.hue, clamp(lamp.saturation, 35, 72), 92).hex();
   const kelvin = clamp(toKelvin(lamp.colorTemp), 2000, 6500);
   if (kelvin <= 4200) return CANDLE.mix(NEUTRAL, (kelvin - 2000) / 2200).hex();
-  return NEUTRAL.mix(DAYLIGHT, Math.sqrt((kelvin - 4200) / 2300)).hex();
+  if (kelvin <= 5000) return NEUTRAL.mix(COOL, (kelvin - 4200) / 800).hex();
+  return COOL.mix(DAYLIGHT, (kelvin - 5000) / 1500).hex();
 }
 
 export function whiteTrack({ min, max }: Range): Track {

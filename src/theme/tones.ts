@@ -12,6 +12,8 @@ export interface Tone {
   /** For text and icons on the card, the pastel or the tint. */
   ink: string;
   gradient: readonly [string, string];
+  /** From clear to dark enough for white text over a white photo. */
+  scrim: readonly [string, string];
 }
 
 const READABLE = 4.5;
@@ -27,17 +29,26 @@ function readable(color: Color, other: Color, towards: string): Color {
 
 function mixTone(hex: string, theme: Theme): Tone {
   const color = Color(hex);
-  const night = Color(brand.night);
-  const overCard = (weight: number): string => Color(theme.card).mix(color, weight).hex();
-  const takesDarkText = color.contrast(night) >= READABLE;
-  const tint = overCard(0.32);
+  const isDark = theme.scheme === 'dark';
+  const isBright = color.luminosity() > 0.3;
+  // Mixed into navy, warm colours turn grey, so the dark washes keep their own hue.
+  const wash = (weight: number): string =>
+    isDark
+      ? color
+          .chroma(Math.min(color.chroma(), 12 + weight * 55))
+          .l(12 + weight * 58)
+          .hex()
+      : Color(theme.card).mix(color, weight).hex();
+  const tint = wash(0.32);
+  const shade = color.rotate(-14).lightness(11);
   return {
-    solid: takesDarkText ? hex : readable(color, Color(brand.onNavy), brand.night).hex(),
-    onSolid: takesDarkText ? brand.night : brand.onNavy,
-    pastel: overCard(0.16),
+    solid: isBright ? hex : readable(color, Color(brand.onNavy), 'black').hex(),
+    onSolid: isBright ? brand.night : brand.onNavy,
+    pastel: wash(0.16),
     tint,
-    ink: readable(color, Color(tint), theme.scheme === 'dark' ? 'white' : 'black').hex(),
-    gradient: [hex, color.rotate(-18).darken(0.22).hex()],
+    ink: readable(color, Color(tint), isDark ? 'white' : 'black').hex(),
+    gradient: [hex, color.rotate(-14).darken(0.22).hex()],
+    scrim: [shade.alpha(0).hexa(), shade.alpha(0.68).hexa()],
   };
 }
 

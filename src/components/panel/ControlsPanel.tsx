@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,9 +37,15 @@ export function ControlsPanel({ pane, frameTitle }: Props): ReactNode {
 
   return (
     <View testID="controls-panel" style={styles.panel}>
-      <RoomBackdrop room={room} />
-      <BlurView intensity={70} tint={theme.scheme} style={StyleSheet.absoluteFill} />
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.veil }]} />
+      <View style={styles.backdrop}>
+        <RoomBackdrop room={room} />
+        <BlurView intensity={60} tint={theme.scheme} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[theme.veil, theme.page]}
+          locations={[0, 0.95]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {frameTitle(
         <View style={[styles.titleRow, sidesOf(pane)]}>
           <View
@@ -74,6 +81,7 @@ export function ControlsPanel({ pane, frameTitle }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: 220 },
   titleRow: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   accent: { width: 6, height: 22, marginRight: 6, borderRadius: 3 },
   title: { flex: 1 },

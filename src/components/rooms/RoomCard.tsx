@@ -11,16 +11,17 @@ import { roomTemperature } from '../../domain/temperature';
 import { useFigure } from '../../hooks/useAccessories';
 import { useStores } from '../../hooks/useApp';
 import { useIsConnected, useTemperatureUnit } from '../../hooks/useEnvironment';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme, useTone } from '../../hooks/useTheme';
 import { joinParts, temperatureText } from '../../i18n/status';
 import { brand } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
+import { Glow } from '../common/Glow';
 import { Icon } from '../common/Icon';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
-import { RoomArt } from './RoomArt';
 import { RoomBackdrop } from './RoomBackdrop';
+import { roomIcon } from './roomIcon';
 
 interface Props {
   room: ShownRoom;
@@ -39,6 +40,7 @@ export function RoomCard({ room, width, height, onPress, drift }: Props): ReactN
   const { t } = useTranslation();
   const { settings, status } = useStores();
   const { raisedShadow } = useTheme();
+  const { scrim } = useTone(room.accentColor);
   const unit = useTemperatureUnit();
   const isConnected = useIsConnected();
   const showName = useStore(settings, ({ showRoomNames }) => showRoomNames);
@@ -49,6 +51,7 @@ export function RoomCard({ room, width, height, onPress, drift }: Props): ReactN
     roomTemperature,
   );
 
+  const emblemSize = Math.round(Math.min(width, height) * 0.3);
   const isShort = height < SHORT_CARD;
   const active = isConnected && count > 0 && t('rooms.active', { count });
   const temperature = isConnected && celsius !== null && temperatureText(celsius, unit);
@@ -65,7 +68,11 @@ export function RoomCard({ room, width, height, onPress, drift }: Props): ReactN
       <View style={styles.face}>
         <Animated.View style={[styles.picture, drift]}>
           <RoomBackdrop room={room}>
-            <RoomArt name={room.name} width={width + 2 * PARALLAX} height={height} />
+            <View style={width > height ? styles.emblemAside : styles.emblemCentred}>
+              <Glow size={emblemSize}>
+                <Icon name={roomIcon(room.name)} size={emblemSize} color={brand.onNavy} />
+              </Glow>
+            </View>
           </RoomBackdrop>
         </Animated.View>
         {room.locked && <View style={styles.dimmer} />}
@@ -75,8 +82,13 @@ export function RoomCard({ room, width, height, onPress, drift }: Props): ReactN
           {temperature && <Tag icon="thermometer-outline" label={temperature} />}
         </View>
         <View>
-          <LinearGradient colors={[brand.scrimClear, brand.scrim]} style={styles.fade} />
-          <View style={[styles.caption, isShort && styles.shortCaption]}>
+          <LinearGradient
+            colors={scrim}
+            style={[styles.fade, { height: Math.min(height * 0.25, 96) }]}
+          />
+          <View
+            style={[styles.caption, isShort && styles.shortCaption, { backgroundColor: scrim[1] }]}
+          >
             {showName && (
               <AppText
                 variant={isShort ? 'figure' : 'display'}
@@ -117,11 +129,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   picture: { position: 'absolute', top: 0, bottom: 0, left: -PARALLAX, right: -PARALLAX },
+  emblemAside: { position: 'absolute', top: '24%', right: '20%' },
+  emblemCentred: { height: '90%', alignItems: 'center', justifyContent: 'center' },
   dimmer: { ...StyleSheet.absoluteFill, backgroundColor: brand.scrim },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tags: { flexWrap: 'wrap', paddingHorizontal: space.md, paddingTop: space.md },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: '100%', height: 72 },
-  caption: { gap: 6, padding: space.md, paddingTop: 0, backgroundColor: brand.scrim },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
+  caption: { gap: 6, padding: space.md, paddingTop: 0 },
   shortCaption: { gap: 2, paddingBottom: space.gap },
   accent: { width: 22, height: 6, borderRadius: radius.pill },
 });

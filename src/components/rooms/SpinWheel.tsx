@@ -76,7 +76,7 @@ export function SpinWheel({ selected, width, height }: NavigatorArea): ReactNode
           style={[
             styles.rim,
             { width: diameter, height: diameter, borderRadius: diameter / 2 },
-            { borderColor: theme.border },
+            { borderColor: theme.card },
           ]}
         />
         <View style={[styles.notch, { borderColor: theme.chosen }]} />

@@ -15,11 +15,7 @@ import { SnapshotAge } from './SnapshotAge';
 import { TileButton, type TileProps } from './TileButton';
 import { TileMarks } from './TileParts';
 
-export function CameraTile({
-  accessory,
-  roomName,
-  width,
-}: TileProps & { width: number }): ReactNode {
+export function CameraTile({ accessory, roomName, width }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { CameraView } = useServices();
   const navigation = useNavigation<Navigation>();

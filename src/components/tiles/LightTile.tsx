@@ -18,17 +18,13 @@ import { useTileLook } from './useTileLook';
 
 const ADJUSTMENTS = ['brightness', 'hue', 'saturation', 'colorTemp'] as const;
 
-export function LightTile({
-  accessory,
-  roomName,
-  width,
-}: TileProps & { width: number }): ReactNode {
+export function LightTile({ accessory, roomName, width }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { phone } = useServices();
   const navigation = useNavigation<Navigation>();
   const [light, draft] = useAccessoryDraft(accessory);
   const { color, greyed } = useTileLook(light);
-  const { tint, pastel } = useTone(color);
+  const { tint } = useTone(color);
   const dims = useIsConnected() && isWritable(light, 'brightness');
   const level = levelOf(light, 'brightness') ?? 0;
   const { fill, pan } = useDimDrag({ id: light.id, level, width, enabled: dims, draft });
@@ -51,6 +47,7 @@ export function LightTile({
         <SquareTile
           accessory={light}
           roomName={roomName}
+          width={width}
           onLongPress={hasSheet ? openSheet : undefined}
           actions={[
             dims && { name: t('light.brighter'), run: () => dim(1) },
@@ -58,9 +55,7 @@ export function LightTile({
             hasSheet && { name: t('light.adjust'), run: openSheet },
           ]}
           underlay={
-            <Animated.View
-              style={[styles.fill, { backgroundColor: greyed ? pastel : tint }, filled]}
-            />
+            !greyed && <Animated.View style={[styles.fill, { backgroundColor: tint }, filled]} />
           }
         />
       </View>

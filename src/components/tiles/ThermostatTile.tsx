@@ -7,7 +7,7 @@ import { useControl } from '../../hooks/useControl';
 import { useAccessoryDraft } from '../../hooks/useDraft';
 import { useIsConnected, useTemperatureUnit } from '../../hooks/useEnvironment';
 import { useTone } from '../../hooks/useTheme';
-import { climateText, joinParts } from '../../i18n/status';
+import { climateParts, joinParts } from '../../i18n/status';
 import { space } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
 import { SetpointStepper } from './SetpointStepper';
@@ -44,7 +44,7 @@ export function ThermostatTile({ accessory, roomName }: TileProps): ReactNode {
     <WideTile
       accessory={thermostat}
       roomName={roomName}
-      state={joinParts([fixedMode, climateText(thermostat, unit)])}
+      state={joinParts([fixedMode, ...climateParts(thermostat, unit)], '\n')}
       beside={!isRange && steppers}
     >
       {isRange && <View style={styles.row}>{steppers}</View>}

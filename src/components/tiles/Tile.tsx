@@ -35,13 +35,13 @@ function TileOfKind({
 }: Placement & { accessory: LiveAccessory }): ReactNode {
   const room = useRoom(accessory.roomId);
   const { reveal } = useRoomActions();
-  const tile = { accessory, roomName: showRoom ? room?.name : undefined };
+  const tile = { accessory, width, roomName: showRoom ? room?.name : undefined };
   if (room?.locked)
     return <SquareTile {...tile} locked onPress={() => reveal(room.id, accessory.id)} />;
 
   switch (accessory.kind) {
     case 'light':
-      return <LightTile {...tile} width={width} />;
+      return <LightTile {...tile} />;
     case 'thermostat':
       return <ThermostatTile {...tile} />;
     case 'fan':
@@ -49,7 +49,7 @@ function TileOfKind({
     case 'blind':
       return <BlindTile {...tile} />;
     case 'camera':
-      return <CameraTile {...tile} width={width} />;
+      return <CameraTile {...tile} />;
     default:
       return <SquareTile {...tile} />;
   }

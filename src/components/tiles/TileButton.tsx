@@ -14,9 +14,10 @@ export interface TileProps {
   accessory: LiveAccessory;
   /** Given where the tile is shown away from its room. */
   roomName?: string;
+  width: number;
 }
 
-export interface TileButtonProps extends TileProps {
+export interface TileButtonProps extends Omit<TileProps, 'width'> {
   /** By default a tap switches the power, if there is any to switch. */
   onPress?: () => void;
   /** By default a long press pins or unpins. */

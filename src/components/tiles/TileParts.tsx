@@ -13,7 +13,7 @@ import { Tag } from '../common/Tag';
 import type { TileButtonProps, TileProps } from './TileButton';
 import { useTileLook } from './useTileLook';
 
-interface TileTextProps extends TileProps {
+interface TileTextProps extends Omit<TileProps, 'width'> {
   state: string;
   /** Marks that follow the state. */
   children?: ReactNode;

@@ -9,7 +9,7 @@ import { TileButton, type TileProps } from './TileButton';
 import { TileMarks, TileText } from './TileParts';
 import { useTileLook } from './useTileLook';
 
-interface Props extends TileProps {
+interface Props extends Omit<TileProps, 'width'> {
   state: string;
   /** The main control, next to the name while the text size leaves room for it. */
   beside?: ReactNode;

@@ -2,11 +2,12 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../assets/mark.png';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { Glow } from '../../components/common/Glow';
 import { IconWell } from '../../components/common/IconWell';
 import { Surface } from '../../components/common/Surface';
 import { ACCENTS } from '../../domain/accents';
@@ -26,19 +27,24 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { discovery } = useStores();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const pane = useWindowPane();
   const isLargeText = useIsLargeText();
 
   return (
     <>
-      <View style={{ height: top, backgroundColor: brand.navy }} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <LinearGradient colors={NAVY_GRADIENT} style={[styles.hero, sidesOf(pane)]}>
-          <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <LinearGradient
+          colors={NAVY_GRADIENT}
+          style={[styles.hero, sidesOf(pane), { paddingTop: top + space.screen }]}
+        >
+          <Glow size={Math.round(height * 0.12)}>
+            <Image source={mark} style={StyleSheet.absoluteFill} />
+          </Glow>
           <AppText role="heading" variant="hero" inBar color={brand.onNavy}>
             {t('app.name')}
           </AppText>
-          <AppText variant="field" color={brand.onNavyQuiet}>
+          <AppText variant="field" color={brand.onNavy} style={styles.centered}>
             {t('onboarding.tagline')}
           </AppText>
         </LinearGradient>
@@ -59,7 +65,7 @@ export function OnboardingScreen(): ReactNode {
         </View>
       </ScrollView>
       <View style={[styles.footer, sidesOf(pane), { paddingBottom: pane.bottom }]}>
-        <AppText variant="detail" inBar quiet style={styles.need}>
+        <AppText variant="detail" inBar quiet style={styles.centered}>
           {t('onboarding.need')}
         </AppText>
         <ActionButton label={t('onboarding.allow')} onPress={discovery.find} />
@@ -70,11 +76,17 @@ export function OnboardingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xs, paddingVertical: space.screen },
-  mark: { width: 64, height: 64 },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    gap: space.xs,
+    paddingVertical: space.screen,
+  },
   features: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap, paddingVertical: space.md },
   feature: { flexGrow: 1, flexBasis: '40%', gap: 6, padding: 14 },
   fullWidth: { flexBasis: '100%' },
   footer: { gap: space.gap, paddingTop: space.xs },
-  need: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 });

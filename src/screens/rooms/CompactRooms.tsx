@@ -19,7 +19,7 @@ export function CompactRooms(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const pane = useWindowPane();
-  const navigatorHeight = Math.round(clamp(useWindowDimensions().height * 0.34, 236, 400));
+  const navigatorHeight = Math.round(clamp(useWindowDimensions().height * 0.35, 236, 400));
   const { expanded, openness, pan, toggle } = usePanelDrag(navigatorHeight);
 
   const fade = useAnimatedStyle(() => ({ opacity: 1 - openness.get() }));

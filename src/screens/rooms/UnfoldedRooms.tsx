@@ -7,6 +7,7 @@ import { RoomPills } from '../../components/rooms/RoomPills';
 import { clamp } from '../../domain/range';
 import { useGutter, useWindowPane } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
+import { brand } from '../../theme/colors';
 import { space } from '../../theme/metrics';
 import { HomeHeader } from './HomeHeader';
 
@@ -22,10 +23,6 @@ export function UnfoldedRooms(): ReactNode {
   const split = insets.left + Math.round(clamp(usable * 0.42, 300, 520));
   const first = { ...whole, width: split, right: gutter };
   const second = { ...whole, width: whole.width - split, left: gutter };
-  const titleSpace = {
-    paddingTop: Math.max(insets.top, space.sm) + space.xs,
-    paddingBottom: space.sm,
-  };
 
   return (
     <View testID="side-by-side" style={styles.panes}>
@@ -39,11 +36,15 @@ export function UnfoldedRooms(): ReactNode {
         </View>
         <RoomPills pane={first} />
       </View>
-      <ControlsPanel
-        pane={second}
-        frameTitle={(title) => <View style={titleSpace}>{title}</View>}
-      />
-      <View style={[styles.crease, { left: split, backgroundColor: border }]} />
+      <View style={styles.controls}>
+        {/* The status bar's text is white across both panes. */}
+        <View style={{ height: insets.top, backgroundColor: brand.navy }} />
+        <ControlsPanel
+          pane={second}
+          frameTitle={(title) => <View style={styles.title}>{title}</View>}
+        />
+      </View>
+      <View style={[styles.crease, { top: insets.top, left: split, backgroundColor: border }]} />
     </View>
   );
 }
@@ -51,5 +52,7 @@ export function UnfoldedRooms(): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   navigator: { flex: 1, overflow: 'hidden' },
-  crease: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  controls: { flex: 1 },
+  title: { paddingTop: space.gap, paddingBottom: space.sm },
+  crease: { position: 'absolute', bottom: 0, width: 1 },
 });
