@@ -75,6 +75,8 @@ export function createProStore({ billing, storage }: Services, toasts: ToastStor
       if (outcome === 'purchased') toasts.show('success', t('pro.restored'));
       if (outcome === 'none' || outcome === 'revoked')
         toasts.show('info', t('pro.nothingToRestore'));
+      // StoreKit also reports a missing network as a cancelled sign-in.
+      if (outcome === 'cancelled') toasts.show('info', t('pro.restoreCancelled'));
       if (outcome === 'error') toasts.show('error', t('pro.unreachable'));
     },
   };

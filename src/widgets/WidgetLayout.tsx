@@ -8,6 +8,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   privacySensitive,
   widgetURL,
   type ModifierConfig,
@@ -80,10 +81,15 @@ export function WidgetLayout(
               {item.roomName && !isStale ? `${state} · ${item.roomName}` : state}
             </Text>
             {item.confirmed && (
-              <Text modifiers={line(11, 'semibold', colors.quiet)}>
-                <Text date={new Date(item.confirmed.at)} dateStyle="relative" />
-                {` ${labels?.ago}`}
-              </Text>
+              // Side by side, because the extension drops a Text nested in another.
+              <HStack spacing={3}>
+                <Text
+                  date={new Date(item.confirmed.at)}
+                  dateStyle="relative"
+                  modifiers={line(11, 'semibold', colors.quiet)}
+                />
+                <Text modifiers={line(11, 'semibold', colors.quiet)}>{labels?.ago}</Text>
+              </HStack>
             )}
           </VStack>
         </HStack>
@@ -122,6 +128,10 @@ export function WidgetLayout(
           },
           'widget',
         ),
+        // iOS 16 has neither container backgrounds nor content margins.
+        ...(environment.widgetContentMargins
+          ? []
+          : [padding({ all: 16 }), background(colors.navy)]),
         widgetURL(props.url ?? 'roomfold://rooms'),
       ]}
     >

@@ -90,6 +90,7 @@ export function holdSlider(name) {
     move: (value) => happen(() => slider().onValueChange(value)),
     release: (value) => happen(() => slider().onSlidingComplete(value)),
     value: () => slider().value,
+    middle: () => (slider().minimumValue + slider().maximumValue) / 2,
   };
 }
 
