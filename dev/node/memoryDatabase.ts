@@ -5,6 +5,7 @@ export interface MemoryDatabase extends Database {
   statements: string[];
   /** Makes the statements that it returns true for fail. */
   failsOn: (sql: string) => boolean;
+  close: () => void;
 }
 
 /** Real SQLite in memory. Like expo-sqlite's, its transactions shut nobody out. */
@@ -21,6 +22,7 @@ export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   const db: MemoryDatabase = {
     statements: [],
     failsOn: () => false,
+    close: () => sqlite.close(),
     execAsync: (sql) => run(sql, () => void sqlite.exec(sql)),
     runAsync: (sql, params) => run(sql, () => sqlite.run(sql, params)),
     getAllAsync: (sql) =>

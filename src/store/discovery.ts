@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { only } from '../domain/collections';
 import type { Home, Listing } from '../domain/home';
 import { withDeadline } from '../services/home/deadline';
-import { failureOf, HomeError } from '../services/home/HomeGateway';
+import { HomeError } from '../services/home/HomeGateway';
 import type { Services } from '../services/Services';
 import type { Stores } from './createStores';
 import { isWatching } from './environment';
@@ -40,10 +40,13 @@ export function createDiscoveryStore(
 ): DiscoveryStore {
   const store = createStore<Discovery>(() => ({ phase: 'welcome', homes: [], failures: 0 }));
   let latestRun = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let backoff: ReturnType<typeof setTimeout> | undefined;
+  let quiet: ReturnType<typeof setTimeout> | undefined;
+  const isDenied = (): boolean => environment.getState().access === 'denied';
 
   async function list(): Promise<{ homes: Home[]; listing: Listing | null }> {
-    if ((await gateway.requestAccess()) === 'denied') throw new HomeError('denied');
+    await environment.checkAccess();
+    if (isDenied()) throw new HomeError('denied');
     if (store.getState().phase !== 'ready') store.setState({ phase: 'finding' });
 
     const homes = await withDeadline(gateway.listHomes());
@@ -63,28 +66,27 @@ export function createDiscoveryStore(
   }
 
   function succeed(homes: Home[], listing: Listing | null): void {
-    environment.setState({ access: 'granted' });
     openHome(listing, homes);
     if (listing) settings.update({ selectedHomeId: listing.home.id });
     const withoutHome = homes.length > 0 ? 'choosing' : 'noHome';
     store.setState({ phase: listing ? 'ready' : withoutHome, homes, failures: 0 });
   }
 
-  function fail(error: unknown): void {
+  function fail(): void {
     const { phase, failures } = store.getState();
-    if (failureOf(error) === 'denied') {
-      environment.setState({ access: 'denied' });
+    if (isDenied()) {
       // An open home stays on screen, greyed, under a banner.
       if (phase !== 'ready') store.setState({ phase: 'denied' });
       return;
     }
     store.setState({ phase: phase === 'ready' ? phase : 'finding', failures: failures + 1 });
     const seconds = BACKOFF_SECONDS[failures];
-    if (seconds) timer = setTimeout(attempt, seconds * 1000);
+    if (seconds) backoff = setTimeout(attempt, seconds * 1000);
   }
 
   function cancel(): void {
-    clearTimeout(timer);
+    clearTimeout(backoff);
+    clearTimeout(quiet);
     latestRun++;
   }
 
@@ -92,7 +94,7 @@ export function createDiscoveryStore(
     const run = latestRun;
     list().then(
       ({ homes, listing }) => run === latestRun && succeed(homes, listing),
-      (error: unknown) => run === latestRun && fail(error),
+      () => run === latestRun && fail(),
     );
   }
 
@@ -105,8 +107,8 @@ export function createDiscoveryStore(
 
   function findAgainSoon(): void {
     if (!settings.getState().accessRequested) return;
-    clearTimeout(timer);
-    timer = setTimeout(find, STRUCTURE_QUIET_MS);
+    clearTimeout(quiet);
+    quiet = setTimeout(find, STRUCTURE_QUIET_MS);
   }
 
   return {

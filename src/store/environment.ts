@@ -16,6 +16,8 @@ interface Environment {
 
 export interface EnvironmentStore extends StoreApi<Environment> {
   start: () => Unsubscribe;
+  /** Asks HomeKit. A call that was denied is only a reason to ask, since its answer may be old. */
+  checkAccess: () => Promise<void>;
 }
 
 export function isConnected({ online, access }: Environment): boolean {
@@ -35,18 +37,28 @@ export function createEnvironmentStore({ phone, gateway }: Services): Environmen
     unit: phone.temperatureUnit(),
   }));
 
+  let accessChanges = 0;
+
   function setPresence(presence: Presence): void {
     store.setState({ presence, unit: phone.temperatureUnit() });
   }
 
   return {
     ...store,
+    async checkAccess() {
+      const changesBefore = accessChanges;
+      const access = await gateway.requestAccess();
+      if (accessChanges === changesBefore) store.setState({ access });
+    },
     start() {
       setPresence(phone.presence());
       return stopAll([
         phone.onPresenceChange(setPresence),
         phone.onOnlineChange((online) => store.setState({ online })),
-        gateway.onAccessChange((access) => store.setState({ access })),
+        gateway.onAccessChange((access) => {
+          accessChanges++;
+          store.setState({ access });
+        }),
       ]);
     },
   };

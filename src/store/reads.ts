@@ -43,7 +43,7 @@ export function createReads(
     );
     for (const outcome of outcomes) {
       if (!outcome) continue;
-      if (outcome.failure === 'denied') return environment.setState({ access: 'denied' });
+      if (outcome.failure === 'denied') await environment.checkAccess().catch(ignore);
       failed.add(id);
       if (outcome.failure === 'noAnswer') reports.noAnswer(id, askedAt);
       reports.forget(id, outcome.type, askedAt);

@@ -16,6 +16,7 @@ interface Rooms {
 export interface RoomsStore extends StoreApi<Rooms> {
   show: (listing: Listing | null) => void;
   select: (roomId: string, accessoryId?: string) => void;
+  endSpotlight: () => void;
   /** The room exists and is within the free limit. */
   isUsable: (roomId: string) => boolean;
 }
@@ -58,6 +59,7 @@ export function createRoomsStore({
       store.setState({ selectedId: roomId, spotlight: accessoryId ? { accessoryId } : null });
       settings.update({ lastRoomId: roomId });
     },
+    endSpotlight: () => store.setState({ spotlight: null }),
     isUsable: (roomId) => store.getState().byId.get(roomId)?.locked === false,
   };
 }

@@ -78,7 +78,7 @@ export function createWrites(
     const failure = await flight;
     inFlight.delete(keyOf(write));
 
-    if (failure === 'denied') environment.setState({ access: 'denied' });
+    if (failure === 'denied') environment.checkAccess().catch(ignore);
     if (failure === 'noAnswer') reports.noAnswer(id, sentAt);
     // The write may have landed although its answer did not.
     if (failure) reads.refresh(id);

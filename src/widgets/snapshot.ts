@@ -39,7 +39,11 @@ export interface WidgetSnapshot {
 
 /** What a snapshot says, apart from when it was said. */
 export function contentOf(snapshot: WidgetSnapshot): string {
-  const items = snapshot.items.map((item) => ({ ...item, confirmed: !!item.confirmed }));
+  const now = Date.parse(snapshot.writtenAt);
+  const items = snapshot.items.map(({ confirmed, ...item }) => ({
+    ...item,
+    isFresh: confirmed && confirmed.staleAt > now,
+  }));
   return JSON.stringify({ ...snapshot, items, writtenAt: '' });
 }
 

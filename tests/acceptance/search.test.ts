@@ -57,7 +57,7 @@ test('the filter is kept over a relaunch', async () => {
   await tap('Offline');
   await relaunch(world);
   await tap('Search');
-  expect(control('Offline')).toBeSelected();
+  expect(screen.getByLabelText('Offline')).toBeSelected();
 });
 
 test('a result leads to its room, with the panel open and the tile pointed out', async () => {

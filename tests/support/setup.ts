@@ -2,6 +2,8 @@ import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Reanimated finishes setting itself up on a timer.
+jest.runOnlyPendingTimers();
 
 jest.mock(
   'react-native-safe-area-context',

@@ -4,6 +4,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../../hooks/useApp';
 import { sidesOf, type Pane } from '../../hooks/useLayout';
 import { useSelectedRoom } from '../../hooks/useRooms';
 import { useTheme } from '../../hooks/useTheme';
@@ -28,9 +30,12 @@ export function ControlsPanel({ pane, frameTitle }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const theme = useTheme();
+  const { rooms } = useStores();
   const room = useSelectedRoom();
+  const spotlight = useStore(rooms, (state) => state.spotlight);
   const [editedRoomId, setEditedRoomId] = useState<string | null>(null);
-  if (editedRoomId && editedRoomId !== room?.id) setEditedRoomId(null);
+  // Editing ends when the user goes to another room, or is led to a tile in this one.
+  if (editedRoomId && (editedRoomId !== room?.id || spotlight)) setEditedRoomId(null);
   if (!room) return null;
   const canEdit = !room.locked && room.accessories.length > 0;
   const isEditing = canEdit && editedRoomId === room.id;
@@ -65,7 +70,10 @@ export function ControlsPanel({ pane, frameTitle }: Props): ReactNode {
             <Chip
               label={t(isEditing ? 'common.done' : 'common.edit')}
               chosen={isEditing}
-              onPress={() => setEditedRoomId(isEditing ? null : room.id)}
+              onPress={() => {
+                rooms.endSpotlight();
+                setEditedRoomId(isEditing ? null : room.id);
+              }}
             />
           )}
         </View>,
