@@ -34,7 +34,12 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: '.', from: ['./dev', './tests', './scripts'] }] },
+        {
+          zones: [
+            ...layerZones,
+            { target: '.', from: ['./dev', './tests', './scripts', './bench'] },
+          ],
+        },
       ],
     },
   },

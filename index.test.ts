@@ -9,7 +9,9 @@ import { hapDevice, realHome, service, value } from './tests/support/hap';
 
 // Boots the production entry point, with only the native modules replaced.
 
-const mockHome = realHome(hapDevice('Kettle', service(Service.Outlet, [value(Characteristic.On, false)])));
+const mockHome = realHome(
+  hapDevice('Kettle', service(Service.Outlet, [value(Characteristic.On, false)])),
+);
 const mockTimelines = {};
 const mockDatabase = createMemoryDatabase();
 
@@ -25,7 +27,9 @@ jest.mock('expo', () => {
     },
   };
 });
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: () => mockDatabase }));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-widgets', () => ({

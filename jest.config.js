@@ -17,7 +17,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/node_modules/', '/tests/browser/'],
-  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'hrtime'] },
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'hrtime'],
+  },
   testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
