@@ -1,4 +1,11 @@
-import { has, isActive, isWritable, valueOf, type LiveAccessory } from './accessory';
+import {
+  has,
+  isActive,
+  isWritable,
+  valueOf,
+  type CharacteristicType,
+  type LiveAccessory,
+} from './accessory';
 import type { AccessoryChange } from './changes';
 import type { TilePrefs } from './prefs';
 import type { ShownRoom } from './rooms';
@@ -7,6 +14,15 @@ export type LampColor = { hue: number; saturation: number } | { colorTemp: numbe
 
 export function toKelvin(mireds: number): number {
   return Math.round(1e6 / mireds / 50) * 50;
+}
+
+/** Lamps reset their colour temperature when given a colour, so only the app's own white counts. */
+export function colorModeAfter(
+  light: LiveAccessory,
+  confirmed: CharacteristicType,
+): LiveAccessory['colorMode'] {
+  if (confirmed === 'hue' || confirmed === 'saturation') return 'color';
+  return confirmed === 'colorTemp' && 'colorTemp' in light.pending ? 'white' : light.colorMode;
 }
 
 export function lampColorOf(light: LiveAccessory): LampColor | null {

@@ -25,7 +25,9 @@ export interface AccessoryStore {
 }
 
 function toLive(listed: Accessory, known: LiveAccessory | undefined): LiveAccessory {
-  if (!known) return { ...listed, pending: {}, checking: isEntry(listed) };
+  // With nothing to read, as on a camera, the listing is all there is to go by.
+  if (!known || typesOf(listed).length === 0)
+    return { ...listed, pending: {}, checking: isEntry(listed) };
 
   // A listing holds HomeKit's cache and a bridge's word. What the device itself said counts more.
   const { pending, checking, colorMode } = known;

@@ -63,3 +63,14 @@ test('a denial that arrives after access is back is not believed', async () => {
   await elapse(500);
   expect(world.app.environment.getState().access).toBe('granted');
 });
+
+test('a camera that came back while the app was away is online again', async () => {
+  const world = await launchStores({
+    rooms: { Hall: [device('camera', 'Camera', {}, { reachable: false })] },
+  });
+  world.phone.setPresence('background');
+  world.device('Camera').reachable = true;
+  world.phone.setPresence('active');
+  await elapse(1000);
+  expect(world.live('Camera').reachable).toBe(true);
+});

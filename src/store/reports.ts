@@ -4,6 +4,7 @@ import {
   type LiveAccessory,
   type Value,
 } from '../domain/accessory';
+import { colorModeAfter } from '../domain/lights';
 import { isEntry } from '../domain/security';
 import type { AccessoryStore } from './accessories';
 
@@ -34,12 +35,6 @@ export interface Reports {
   /** When the device last gave its main value, in epoch milliseconds. */
   confirmedAt: (id: string) => number | undefined;
 }
-
-const COLOR_MODES: Partial<Record<CharacteristicType, LiveAccessory['colorMode']>> = {
-  colorTemp: 'white',
-  hue: 'color',
-  saturation: 'color',
-};
 
 export function createReports(accessories: AccessoryStore): Reports {
   const logs = new Map<string, Log>();
@@ -82,10 +77,8 @@ export function createReports(accessories: AccessoryStore): Reports {
       log.values[type] = { moment: asOf, time: Date.now() };
       log.answered = Math.max(log.answered, asOf);
 
-      const before = accessory.values[type];
-      if (value !== before || type in accessory.pending) {
-        const isFirstReading = before === null && !(type in accessory.pending);
-        const colorMode = (isFirstReading ? undefined : COLOR_MODES[type]) ?? accessory.colorMode;
+      if (value !== accessory.values[type] || type in accessory.pending) {
+        const colorMode = colorModeAfter(accessory, type);
         accessories.update(id, { values: { ...accessory.values, [type]: value }, colorMode });
       }
       setReachable(id, true);

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Scene } from '../domain/home';
 import { t } from '../i18n';
 import { withDeadline } from '../services/home/deadline';
-import { failureOf } from '../services/home/HomeGateway';
+import { failureOf, HomeError } from '../services/home/HomeGateway';
 import type { Services } from '../services/Services';
 import type { Stores } from './createStores';
 import { isConnected } from './environment';
@@ -33,11 +33,13 @@ export function createSceneStore(
     for (const { id } of touched) reads.refresh(id);
   }
 
-  async function execute(scene: Scene): Promise<void> {
-    const { id, name } = scene;
-    if (!isConnected(environment.getState()))
-      return toasts.show('error', t('scene.failed', { name }));
+  async function execute({ id, homeId, name }: Scene, askFirst: boolean): Promise<void> {
     try {
+      // Listed afresh, in case it was made to unlock something while the app was away.
+      const scene = (await withDeadline(gateway.listScenes(homeId))).find((one) => one.id === id);
+      if (!scene) return toasts.show('error', t('link.sceneGone'));
+      if ((askFirst || scene.lowersSecurity) && !(await ask(scene))) return;
+      if (!isConnected(environment.getState())) throw new HomeError('noAnswer');
       await withDeadline(gateway.runScene(id).finally(() => refreshRooms(scene)));
       toasts.show('success', t('scene.done', { name }));
     } catch (error) {
@@ -51,8 +53,7 @@ export function createSceneStore(
     async run(scene, options) {
       if (store.getState().runningIds.includes(scene.id)) return;
       store.setState(({ runningIds }) => ({ runningIds: [...runningIds, scene.id] }));
-      const mustAsk = scene.lowersSecurity || options?.askFirst;
-      if (!mustAsk || (await ask(scene))) await execute(scene);
+      await execute(scene, options?.askFirst ?? false);
       store.setState(({ runningIds }) => ({
         runningIds: runningIds.filter((id) => id !== scene.id),
       }));

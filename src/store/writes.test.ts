@@ -1,6 +1,7 @@
 import { device } from '../../dev/buildHome';
 import { elapse, launchStores } from '../../tests/support/world';
 import { valueOf } from '../domain/accessory';
+import { lampColorOf } from '../domain/lights';
 
 async function launch(behaviour = {}) {
   const world = await launchStores();
@@ -106,4 +107,17 @@ test('many lights show as off at once, and are written a few at a time', async (
   expect([app.status.getState().active, written().length]).toEqual([0, 4]);
   await elapse(500);
   expect(written()).toHaveLength(20);
+});
+
+test('a lamp that was given a white shows it, whatever hue it still reports', async () => {
+  const { set, live } = await launch();
+  await set({ colorTemp: 370 });
+  expect(lampColorOf(live('Floor Lamp'))).toEqual({ colorTemp: 370 });
+});
+
+test('a lamp that was given a colour keeps it when its white resets', async () => {
+  const { set, gateway, idOf, live } = await launch();
+  await set({ hue: 120, saturation: 100 });
+  gateway.change(idOf('Floor Lamp'), 'colorTemp', 153);
+  expect(lampColorOf(live('Floor Lamp'))).toEqual({ hue: 120, saturation: 100 });
 });

@@ -61,3 +61,10 @@ describe.each([
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 });
+
+test('a scene that was made to unlock while the app was away asks first', async () => {
+  const world = await launchApp({ settings });
+  world.gateway.homes[0].scenes[0].lowersSecurity = true;
+  await happen(() => world.phone.openLink(scene('Evening', 'own-key')));
+  expect(world.phone.questions).toHaveLength(1);
+});

@@ -33,7 +33,11 @@ export function walk(name, query, steps) {
 }
 
 function handsOn(page) {
-  const find = (label) => page.getByLabel(new RegExp(`^${label}($|[,:] )`)).filter({ visible: true }).last();
+  const find = (label) =>
+    page
+      .getByLabel(new RegExp(`^${label}($|[,:] )`))
+      .filter({ visible: true })
+      .last();
   const locate = (target) => (typeof target === 'string' ? find(target) : target);
 
   /** Puts the pointer down on the middle of the target, and moves it by that much. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { summarize } from '../../src/domain/security';
 import { isConnected } from '../../src/store/environment';
 import { play, randomRun, RUNS } from './randomRuns';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildHome, device } from '../../dev/buildHome';
 import { PURCHASED } from '../../dev/fakeBilling';
 import { elapse, launchStores } from '../support/world';

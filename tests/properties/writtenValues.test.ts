@@ -1,5 +1,5 @@
 import { Characteristic as C, Service as S } from '@homebridge/hap-nodejs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { stepTemperature, toDisplay } from '../../src/domain/temperature';
 import { hapDevice, realHome, service, value } from '../support/hap';
 import { elapse, launchStores } from '../support/world';

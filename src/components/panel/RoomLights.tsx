@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isActive, isWritable, type Accessory } from '../../domain/accessory';
@@ -31,7 +31,8 @@ export function RoomLights({ lights: listed }: Props): ReactNode {
   const draft = useDraft((brightness: number) => lights.dimAll(ids, brightness));
 
   const dims = listed.some((light) => isWritable(light, 'brightness'));
-  const shown = draft.value ?? level;
+  // Deferred, so that a tapped tile draws first.
+  const shown = useDeferredValue(draft.value ?? level);
   const levelText = dims || shown === null ? percentText(shown) : t('state.on');
   const text = shown === 0 ? t('state.off') : levelText;
 
@@ -49,7 +50,7 @@ export function RoomLights({ lights: listed }: Props): ReactNode {
             <ValueSlider
               label={t('roomLights.brightness')}
               text={text}
-              value={level}
+              value={shown}
               range={PERCENT}
               draft={draft}
               track={kindColor('light')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useActiveCount } from '../../hooks/useActiveCount';
 import { useStores } from '../../hooks/useApp';
 import { useIsConnected } from '../../hooks/useEnvironment';
 import { UNKNOWN } from '../../i18n/status';
@@ -49,7 +50,7 @@ export function StatusStrip(): ReactNode {
   const { t } = useTranslation();
   const { status } = useStores();
   const isConnected = useIsConnected();
-  const active = useStore(status, (totals) => totals.active);
+  const active = useActiveCount();
   const cameras = useStore(status, (totals) => totals.cameras);
   const { icon, color, texts } = useSecurityHeadline();
 

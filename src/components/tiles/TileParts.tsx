@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsPinned } from '../../hooks/useAccessories';
@@ -52,7 +52,7 @@ export function TileMarks({ accessory, locked, onPicture }: TileMarksProps): Rea
   const color = onPicture ? brand.onNavy : text;
   const isPinned = useIsPinned(accessory.id);
   const isChecking = useIsConnected() && accessory.checking && accessory.reachable;
-  const isWaiting = isChecking || Object.keys(accessory.pending).length > 0;
+  const isWaiting = useDeferredValue(isChecking || Object.keys(accessory.pending).length > 0);
   return (
     <>
       {isWaiting && <ActivityIndicator color={color} style={styles.spinner} />}

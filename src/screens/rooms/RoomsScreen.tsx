@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Page } from '../../components/common/Page';
 import { Toasts } from '../../components/common/Toasts';
 import { useStores } from '../../hooks/useApp';
 import { useIsUnfolded } from '../../hooks/useLayout';
@@ -18,9 +19,11 @@ function NoRooms(): ReactNode {
   return (
     <>
       <HomeHeader />
-      <EmptyState icon="home-outline" color={brand.amber} title={t('rooms.empty')}>
-        <ActionButton label={t('rooms.lookAgain')} onPress={discovery.find} />
-      </EmptyState>
+      <Page>
+        <EmptyState icon="home-outline" color={brand.amber} title={t('rooms.empty')}>
+          <ActionButton label={t('rooms.lookAgain')} onPress={discovery.find} />
+        </EmptyState>
+      </Page>
     </>
   );
 }

@@ -3,7 +3,12 @@ import type { Kind } from '../../domain/kinds';
 import type { Range } from '../../domain/range';
 import type { HapType } from './hap';
 import { formatOf, rangeOf } from './metadata';
-import type { HapCharacteristic, HapDevice, HapService } from './nativeData';
+import {
+  findCharacteristic,
+  type HapCharacteristic,
+  type HapDevice,
+  type HapService,
+} from './nativeData';
 import type { WriteFormat } from './NativeHomeKit';
 
 interface RawWrite {
@@ -40,7 +45,7 @@ export function bindNumber(
   service: HapService | undefined,
   type: HapType,
 ): (Binding<number> & { range: Range }) | undefined {
-  const source = service?.characteristics.find((candidate) => candidate.type === type.id);
+  const source = findCharacteristic(service, type);
   if (!source) return undefined;
   const range = rangeOf(source, type);
   return {
@@ -64,7 +69,7 @@ export function bindEnum<const Meaning extends Value>(
   type: HapType,
   meanings: readonly (Meaning | null)[],
 ): Binding<Meaning> | undefined {
-  const source = service?.characteristics.find((candidate) => candidate.type === type.id);
+  const source = findCharacteristic(service, type);
   if (!source) return undefined;
   // Devices send true and 1 for each other, but only a yes-or-no type can take that as an answer.
   const takesBooleans = type.range.max === 1;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { validRows } from '../validRows';
-import { shortType } from './hap';
+import { shortType, type HapType } from './hap';
 
 const id = z.string().min(1);
 const name = z.string().trim().catch('');
@@ -26,7 +26,8 @@ const service = z.object({
   name,
   /** What the Home app's "Display As" is set to. */
   associatedType: type.optional().catch(undefined),
-  characteristics: validRows(characteristic).catch([]),
+  /** Most are never used, so each is validated only when `findCharacteristic` asks for it. */
+  characteristics: z.array(z.unknown()).catch([]),
 });
 
 const device = z.object({
@@ -55,3 +56,16 @@ export type HapCharacteristic = z.infer<typeof characteristic>;
 export type HapService = z.infer<typeof service>;
 export type HapDevice = z.infer<typeof device>;
 export type HapScene = z.infer<typeof scene>;
+
+export function findCharacteristic(
+  service: HapService | undefined,
+  { id: wanted }: HapType,
+): HapCharacteristic | undefined {
+  const isWanted = (raw: unknown): boolean =>
+    typeof raw === 'object' &&
+    raw !== null &&
+    'type' in raw &&
+    shortType(String(raw.type)) === wanted;
+  const raw = service?.characteristics.find(isWanted);
+  return raw ? characteristic.safeParse(raw).data : undefined;
+}
