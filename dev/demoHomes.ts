@@ -114,3 +114,31 @@ export function cabin(): FakeHome {
     'cabin',
   );
 }
+
+/** Awkward names, unknown values and everything that can go wrong with a door. */
+export function troubledHome(): FakeHome {
+  const long = 'The one with the very long name '.repeat(6).trim();
+  return buildHome(
+    long,
+    {
+      [long]: [
+        device(
+          'light',
+          long,
+          { power: true, brightness: 45, lowBattery: true },
+          { reachable: false },
+        ),
+        device('light', 'R&D <b>100%</b> {{name}}', { power: null, brightness: null }),
+        device('thermostat', long, { hvacMode: null, currentTemp: null, targetTemp: null }),
+        device('fan', long, { power: true, fanSpeed: 30 }),
+        device('lock', 'باب المدخل', { lockState: 'jammed' }),
+        device('lock', 'Shed 🔑', { lockState: 'locked' }, { reachable: false }),
+        device('garage', 'Garage Door', { doorState: 'stopped', obstructed: true }),
+        device('door', 'Gate', { doorState: null }),
+        device('camera', 'Driveway', {}, { reachable: false }),
+      ],
+      Attic: [],
+    },
+    { [long]: { [long]: { power: false } } },
+  );
+}

@@ -1,7 +1,7 @@
 import type { TemperatureUnit } from '../src/domain/temperature';
 import type { Access } from '../src/services/home/HomeGateway';
 import type { FakeHome } from './buildHome';
-import { cabin, demoHome } from './demoHomes';
+import { cabin, demoHome, troubledHome } from './demoHomes';
 import type { Behaviour, Call } from './fakeHomeGateway';
 import { generateHome } from './generateHome';
 
@@ -54,6 +54,8 @@ export function scenarioFor(query: URLSearchParams): Scenario {
       return { ...fresh, behave: flaky() };
     case 'fahrenheit':
       return { ...fresh, isOwner: true, unit: 'fahrenheit' };
+    case 'trouble':
+      return { ...fresh, isOwner: true, homes: [troubledHome()] };
     case 'large': {
       const rooms = Number(query.get('rooms')) || 100;
       const homes = [generateHome({ accessories: rooms * 15, rooms, seed: 1 })];

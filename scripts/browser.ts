@@ -17,6 +17,7 @@ export const DEVICES = {
   phone: { width: 393, height: 852, insets: { top: 59, right: 0, bottom: 34, left: 0 } },
   folded: { width: 466, height: 678, insets: { top: 0, right: 84, bottom: 34, left: 0 } },
   unfolded: { width: 951, height: 669, insets: { top: 0, right: 84, bottom: 34, left: 0 } },
+  upright: { width: 669, height: 951, insets: { top: 59, right: 0, bottom: 34, left: 0 } },
   tablet: { width: 1024, height: 1366, insets: { top: 24, right: 0, bottom: 20, left: 0 } },
 } satisfies Record<string, Device>;
 

@@ -7,23 +7,17 @@ import { useServices } from './useApp';
 /** A column of the window: its width, and the padding that keeps content off its edges. */
 export interface Pane {
   width: number;
-  left: number;
-  right: number;
+  gutter: number;
   bottom: number;
 }
 
-export function useGutter(): number {
-  return useServices().phone.isTablet ? space.xl : space.screen;
-}
-
+/** The whole window between its side insets. */
 export function useWindowPane(): Pane {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const gutter = useGutter();
   return {
-    width,
-    left: insets.left + gutter,
-    right: insets.right + gutter,
+    width: width - insets.left - insets.right,
+    gutter: useServices().phone.isTablet ? space.xl : space.screen,
     bottom: insets.bottom + space.md,
   };
 }
@@ -36,6 +30,6 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
 }
 
-export function sidesOf({ left, right }: Pane): { paddingLeft: number; paddingRight: number } {
-  return { paddingLeft: left, paddingRight: right };
+export function sidesOf({ gutter }: Pane): { paddingHorizontal: number } {
+  return { paddingHorizontal: gutter };
 }

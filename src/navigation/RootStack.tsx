@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { SafeSides } from '../components/common/SafeSides';
 import { useStores } from '../hooks/useApp';
 import { useTheme } from '../hooks/useTheme';
 import { CameraScreen } from '../screens/cameras/CameraScreen';
@@ -34,7 +35,10 @@ export function RootStack(): ReactNode {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <SafeSides>{children}</SafeSides>}
+      >
         {phase === 'welcome' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
         {phase !== 'welcome' && phase !== 'ready' && (
           <Stack.Screen

@@ -1,9 +1,4 @@
-import {
-  typesOf,
-  type CharacteristicType,
-  type LiveAccessory,
-  type Value,
-} from '../domain/accessory';
+import { typesOf, type CharacteristicType, type Value } from '../domain/accessory';
 import { colorModeAfter } from '../domain/lights';
 import { isEntry } from '../domain/security';
 import type { AccessoryStore } from './accessories';

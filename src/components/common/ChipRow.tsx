@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sidesOf, type Pane } from '../../hooks/useLayout';
+import { sidesOf, useWindowPane } from '../../hooks/useLayout';
 import { space } from '../../theme/metrics';
 
 interface Props {
-  pane: Pane;
   children: ReactNode;
 }
 
-export function ChipRow({ pane, children }: Props): ReactNode {
+export function ChipRow({ children }: Props): ReactNode {
+  const pane = useWindowPane();
   return (
     <ScrollView
       horizontal

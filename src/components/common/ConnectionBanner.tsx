@@ -3,23 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices, useStores } from '../../hooks/useApp';
-import { sidesOf, useWindowPane, type Pane } from '../../hooks/useLayout';
+import { sidesOf, useWindowPane } from '../../hooks/useLayout';
 import { hasGivenUp } from '../../store/discovery';
 import { Notice } from './Notice';
 
-interface Props {
-  pane?: Pane;
-}
-
-export function ConnectionBanner({ pane }: Props): ReactNode {
+export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation();
   const { phone } = useServices();
   const { discovery, environment } = useStores();
-  const windowPane = useWindowPane();
+  const pane = useWindowPane();
   const isDenied = useStore(environment, ({ access }) => access === 'denied');
   const isOnline = useStore(environment, ({ online }) => online);
   const isOutdated = useStore(discovery, hasGivenUp);
-  const style = [styles.banner, sidesOf(pane ?? windowPane)];
+  const style = [styles.banner, sidesOf(pane)];
 
   if (isDenied) {
     const action = { label: t('common.openSettings'), onPress: phone.openSettings };

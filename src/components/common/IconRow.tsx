@@ -29,16 +29,16 @@ export function IconRow({
   trailing,
   lines,
 }: IconRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const mostLines = useIsLargeText() ? undefined : 2;
   return (
     <View style={styles.row}>
       <IconWell icon={icon} color={color} solid={solid} size={40} />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={lines ?? (isLargeText ? undefined : 2)}>
+        <AppText variant="label" numberOfLines={lines ?? mostLines}>
           {title}
         </AppText>
         {!!detail && (
-          <AppText variant="detail" quiet numberOfLines={lines && 1}>
+          <AppText variant="detail" quiet numberOfLines={lines ? 1 : mostLines}>
             {detail}
           </AppText>
         )}

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sidesOf, useWindowPane, type Pane } from '../../hooks/useLayout';
+import { sidesOf, useWindowPane } from '../../hooks/useLayout';
 import { brand, NAVY_GRADIENT } from '../../theme/colors';
 import { size, space } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -13,20 +13,16 @@ interface Props {
   actions?: ReactNode;
   /** A sheet starts below the status bar. */
   sheet?: boolean;
-  pane?: Pane;
   children?: ReactNode;
 }
 
 /** The navy gradient header. */
-export function NavyBar({ title, leading, actions, sheet, pane, children }: Props): ReactNode {
+export function NavyBar({ title, leading, actions, sheet, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
-  const windowPane = useWindowPane();
+  const pane = useWindowPane();
   const paddingTop = Math.max(sheet ? 0 : top, space.sm) + space.xs;
   return (
-    <LinearGradient
-      colors={NAVY_GRADIENT}
-      style={[styles.bar, sidesOf(pane ?? windowPane), { paddingTop }]}
-    >
+    <LinearGradient colors={NAVY_GRADIENT} style={[styles.bar, sidesOf(pane), { paddingTop }]}>
       <View style={styles.row}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <AppText

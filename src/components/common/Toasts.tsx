@@ -25,11 +25,11 @@ export function Toasts(): ReactNode {
   const store = useStores().toasts;
   const toasts = useStore(store, (state) => state.toasts);
   const theme = useTheme();
-  const { left, right, bottom } = useWindowPane();
+  const { gutter, bottom } = useWindowPane();
   if (!useIsFocused()) return null;
 
   return (
-    <View style={[styles.stack, { left, right, bottom }]}>
+    <View style={[styles.stack, { left: gutter, right: gutter, bottom }]}>
       {toasts.map(({ id, tone, text, undo }) => (
         <Animated.View
           key={id}

@@ -37,7 +37,7 @@ export function RoomControls({ room, pane }: Props): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <ChipRow pane={pane}>
+      <ChipRow>
         {scenesForRoom(scenes, room.id).map((scene) => (
           <SceneChip key={scene.id} scene={scene} />
         ))}

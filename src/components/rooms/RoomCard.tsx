@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   picture: { position: 'absolute', top: 0, bottom: 0, left: -PARALLAX, right: -PARALLAX },
-  emblemAside: { position: 'absolute', top: '24%', right: '20%' },
+  emblemAside: { position: 'absolute', top: '17%', right: '17%' },
   emblemCentred: { height: '90%', alignItems: 'center', justifyContent: 'center' },
   dimmer: { ...StyleSheet.absoluteFill, backgroundColor: brand.scrim },
   tags: {

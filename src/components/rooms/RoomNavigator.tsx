@@ -31,7 +31,7 @@ export function RoomNavigator({ pane, height }: Props): ReactNode {
   const place = t('reorder.position', { position: position + 1, total: list.length });
   const area = {
     selected,
-    width: pane.width - pane.left - pane.right,
+    width: pane.width - 2 * pane.gutter,
     height: height - space.md - space.gap,
   };
 

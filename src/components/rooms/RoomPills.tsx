@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownRoom } from '../../domain/rooms';
-import { useGutter, type Pane } from '../../hooks/useLayout';
+import { useWindowPane } from '../../hooks/useLayout';
 import { size, space } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
 import { RoomStrip } from './RoomStrip';
@@ -25,12 +25,10 @@ function RoomPill({ room }: { room: ShownRoom }): ReactNode {
 }
 
 /** The compact room navigator, which is in reach whatever the panel does. */
-export function RoomPills({ pane }: { pane: Pane }): ReactNode {
-  const gutter = useGutter();
+export function RoomPills(): ReactNode {
+  const { gutter } = useWindowPane();
   return (
-    <View
-      style={[styles.row, { marginLeft: pane.left - gutter, marginRight: pane.right - gutter }]}
-    >
+    <View style={styles.row}>
       <RoomStrip
         horizontal
         testID="room-pills"

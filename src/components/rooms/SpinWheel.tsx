@@ -36,11 +36,11 @@ function WheelStop({ room, position, wheelRadius }: StopProps): ReactNode {
 
   const onRim = useAnimatedStyle(() => {
     const offset = place - position.get();
-    const angle = (offset * PITCH) / wheelRadius;
+    const sine = (offset * PITCH) / wheelRadius;
     return {
       transform: [
         { translateX: offset * PITCH },
-        { translateY: -wheelRadius * (1 - Math.sqrt(Math.max(0, 1 - angle * angle))) },
+        { translateY: -wheelRadius * (1 - Math.sqrt(Math.max(0, 1 - sine * sine))) },
         { scale: interpolate(Math.abs(offset), [0, 1], [1.08, 0.92], 'clamp') },
       ],
     };
@@ -67,7 +67,7 @@ export function SpinWheel({ selected, width, height }: NavigatorArea): ReactNode
   const theme = useTheme();
   const { position, pan, nearby } = useRoomDial({ selected, pitch: PITCH, coast: 8, reach: 7 });
   const wheelRadius = width * 1.25;
-  const diameter = 2 * wheelRadius + RIM_WIDTH;
+  const outer = wheelRadius + RIM_WIDTH / 2;
 
   return (
     <GestureDetector gesture={pan}>
@@ -75,7 +75,8 @@ export function SpinWheel({ selected, width, height }: NavigatorArea): ReactNode
         <View
           style={[
             styles.rim,
-            { width: diameter, height: diameter, borderRadius: diameter / 2 },
+            { width: 2 * outer, height: outer },
+            { borderBottomLeftRadius: outer, borderBottomRightRadius: outer },
             { borderColor: theme.card },
           ]}
         />
@@ -96,7 +97,7 @@ export function SpinWheel({ selected, width, height }: NavigatorArea): ReactNode
 
 const styles = StyleSheet.create({
   wheel: { flex: 1, alignItems: 'center' },
-  rim: { position: 'absolute', bottom: LABEL_HEIGHT, borderWidth: RIM_WIDTH },
+  rim: { position: 'absolute', bottom: LABEL_HEIGHT, borderWidth: RIM_WIDTH, borderTopWidth: 0 },
   notch: {
     position: 'absolute',
     bottom: LABEL_HEIGHT,

@@ -88,14 +88,15 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center' },
   divider: { width: 1, height: 32, backgroundColor: brand.glass },
   figure: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 64,
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: space.xs,
   },
-  security: { flex: 1.9 },
+  security: { flexShrink: 1, flexBasis: 150 },
   value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1, textAlign: 'center' },
 });

@@ -12,7 +12,7 @@ import type { TileProps } from './TileButton';
 import { useTileLook } from './useTileLook';
 import { WideTile } from './WideTile';
 
-export function BlindTile({ accessory, roomName }: TileProps): ReactNode {
+export function BlindTile({ accessory, ...placement }: TileProps): ReactNode {
   const { t } = useTranslation();
   const [blind, draft] = useAccessoryDraft(accessory);
   const { set } = useControl(accessory);
@@ -40,7 +40,7 @@ export function BlindTile({ accessory, roomName }: TileProps): ReactNode {
   );
 
   return (
-    <WideTile accessory={blind} roomName={roomName} state={stateText(blind, unit)} beside={ends}>
+    <WideTile accessory={blind} {...placement} state={stateText(blind, unit)} beside={ends}>
       <CharacteristicSlider
         {...slider}
         type="targetPosition"

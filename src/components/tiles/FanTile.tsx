@@ -9,7 +9,7 @@ import type { TileProps } from './TileButton';
 import { useTileLook } from './useTileLook';
 import { WideTile } from './WideTile';
 
-export function FanTile({ accessory, roomName }: TileProps): ReactNode {
+export function FanTile({ accessory, ...placement }: TileProps): ReactNode {
   const { t } = useTranslation();
   const [fan, draft] = useAccessoryDraft(accessory);
   const { color } = useTileLook(fan);
@@ -18,7 +18,7 @@ export function FanTile({ accessory, roomName }: TileProps): ReactNode {
   return (
     <WideTile
       accessory={fan}
-      roomName={roomName}
+      {...placement}
       state={stateText(fan, unit)}
       beside={
         <View style={styles.speed}>

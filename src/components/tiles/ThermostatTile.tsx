@@ -15,7 +15,7 @@ import type { TileProps } from './TileButton';
 import { useTileLook } from './useTileLook';
 import { WideTile } from './WideTile';
 
-export function ThermostatTile({ accessory, roomName }: TileProps): ReactNode {
+export function ThermostatTile({ accessory, ...placement }: TileProps): ReactNode {
   const { t } = useTranslation();
   const [thermostat, draft] = useAccessoryDraft(accessory);
   const { set } = useControl(accessory);
@@ -43,7 +43,7 @@ export function ThermostatTile({ accessory, roomName }: TileProps): ReactNode {
   return (
     <WideTile
       accessory={thermostat}
-      roomName={roomName}
+      {...placement}
       state={joinParts([fixedMode, ...climateParts(thermostat, unit)], '\n')}
       beside={!isRange && steppers}
     >

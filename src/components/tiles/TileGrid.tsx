@@ -32,7 +32,7 @@ export function TileGrid({ sections, pane, showRooms, spotlight, header }: Props
   const [isLaidOut, setLaidOut] = useState(false);
 
   const grid = {
-    width: pane.width - pane.left - pane.right,
+    width: pane.width - 2 * pane.gutter,
     minColumnWidth: size.tileWidth * Math.max(1, fontScale),
     gap: space.gap,
   };

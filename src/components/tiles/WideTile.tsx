@@ -9,22 +9,31 @@ import { TileButton, type TileProps } from './TileButton';
 import { TileMarks, TileText } from './TileParts';
 import { useTileLook } from './useTileLook';
 
-interface Props extends Omit<TileProps, 'width'> {
+interface Props extends TileProps {
   state: string;
-  /** The main control, next to the name while the text size leaves room for it. */
+  /** The main control, next to the name while there is room for it. */
   beside?: ReactNode;
   children?: ReactNode;
 }
 
+const ROW_WIDTH = 320;
+
 /** The two-column tile, for kinds with controls of their own. */
-export function WideTile({ accessory, roomName, state, beside, children }: Props): ReactNode {
+export function WideTile({
+  accessory,
+  roomName,
+  width,
+  state,
+  beside,
+  children,
+}: Props): ReactNode {
   const { icon, color, solid } = useTileLook(accessory);
   const { pastel } = useTone(color);
-  const isLargeText = useIsLargeText();
+  const isRow = !useIsLargeText() && width >= ROW_WIDTH;
 
   return (
     <Surface style={[styles.card, solid && { backgroundColor: pastel }]}>
-      <View style={[styles.top, !isLargeText && styles.row]}>
+      <View style={[styles.top, isRow && styles.row]}>
         <TileButton accessory={accessory} roomName={roomName} style={[styles.row, styles.head]}>
           <IconWell icon={icon} color={color} solid={solid} />
           <TileText accessory={accessory} roomName={roomName} state={state}>

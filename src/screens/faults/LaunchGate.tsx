@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../components/common/ActionButton';
 import { MessageScreen } from '../../components/common/MessageScreen';
+import { SafeSides } from '../../components/common/SafeSides';
 import { useServices, useStores } from '../../hooks/useApp';
 import { createLaunchStore } from '../../store/launch';
 import { brand } from '../../theme/colors';
@@ -23,13 +24,15 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   if (database === 'opening') return null;
   if (database === 'open') return children;
   return (
-    <MessageScreen
-      icon="server-outline"
-      color={brand.amber}
-      title={t(`storage.${database}.title`)}
-      text={t(`storage.${database}.text`)}
-    >
-      <ActionButton label={t('common.tryAgain')} onPress={() => void launch.start()} />
-    </MessageScreen>
+    <SafeSides>
+      <MessageScreen
+        icon="server-outline"
+        color={brand.amber}
+        title={t(`storage.${database}.title`)}
+        text={t(`storage.${database}.text`)}
+      >
+        <ActionButton label={t('common.tryAgain')} onPress={() => void launch.start()} />
+      </MessageScreen>
+    </SafeSides>
   );
 }

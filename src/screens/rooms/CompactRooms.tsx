@@ -54,7 +54,7 @@ export function CompactRooms(): ReactNode {
           <RoomNavigator pane={pane} height={navigatorHeight} />
         </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: theme.page }, slide]}>
-          <RoomPills pane={pane} />
+          <RoomPills />
           <View
             style={[styles.sheet, { borderColor: theme.border, boxShadow: theme.raisedShadow }]}
           >

@@ -7,7 +7,6 @@ import { IconButton } from '../../components/common/IconButton';
 import { NavyBar } from '../../components/common/NavyBar';
 import { StatusStrip } from '../../components/rooms/StatusStrip';
 import { useStores } from '../../hooks/useApp';
-import type { Pane } from '../../hooks/useLayout';
 import type { Navigation } from '../../navigation/routes';
 
 const DESTINATIONS = [
@@ -16,7 +15,7 @@ const DESTINATIONS = [
   { route: 'Settings', icon: 'settings-sharp', label: 'settings.title' },
 ] as const;
 
-export function HomeHeader({ pane }: { pane?: Pane }): ReactNode {
+export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const name = useStore(useStores().rooms, ({ listing }) => listing?.home.name);
@@ -33,10 +32,10 @@ export function HomeHeader({ pane }: { pane?: Pane }): ReactNode {
 
   return (
     <>
-      <NavyBar title={name || t('app.name')} pane={pane} actions={actions}>
+      <NavyBar title={name || t('app.name')} actions={actions}>
         <StatusStrip />
       </NavyBar>
-      <ConnectionBanner pane={pane} />
+      <ConnectionBanner />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { ControlsPanel } from '../../components/panel/ControlsPanel';
 import { RoomNavigator } from '../../components/rooms/RoomNavigator';
 import { RoomPills } from '../../components/rooms/RoomPills';
 import { clamp } from '../../domain/range';
-import { useGutter, useWindowPane } from '../../hooks/useLayout';
+import { useWindowPane } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { brand } from '../../theme/colors';
 import { space } from '../../theme/metrics';
@@ -15,32 +15,28 @@ import { HomeHeader } from './HomeHeader';
 export function UnfoldedRooms(): ReactNode {
   const { border } = useTheme();
   const insets = useSafeAreaInsets();
-  const gutter = useGutter();
   const whole = useWindowPane();
   const [navigatorHeight, setNavigatorHeight] = useState(useWindowDimensions().height / 2);
 
-  const usable = whole.width - insets.left - insets.right;
-  const split = insets.left + Math.round(clamp(usable * 0.42, 300, 520));
-  const first = { ...whole, width: split, right: gutter };
-  const second = { ...whole, width: whole.width - split, left: gutter };
+  const split = Math.round(clamp(whole.width * 0.42, 300, 520));
 
   return (
     <View testID="side-by-side" style={styles.panes}>
       <View style={{ width: split, paddingBottom: Math.max(insets.bottom, space.sm) }}>
-        <HomeHeader pane={first} />
+        <HomeHeader />
         <View
           style={styles.navigator}
           onLayout={({ nativeEvent }) => setNavigatorHeight(nativeEvent.layout.height)}
         >
-          <RoomNavigator pane={first} height={navigatorHeight} />
+          <RoomNavigator pane={{ ...whole, width: split }} height={navigatorHeight} />
         </View>
-        <RoomPills pane={first} />
+        <RoomPills />
       </View>
       <View style={styles.controls}>
         {/* The status bar's text is white across both panes. */}
         <View style={{ height: insets.top, backgroundColor: brand.navy }} />
         <ControlsPanel
-          pane={second}
+          pane={{ ...whole, width: whole.width - split }}
           frameTitle={(title) => <View style={styles.title}>{title}</View>}
         />
       </View>

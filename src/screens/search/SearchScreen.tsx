@@ -15,7 +15,6 @@ import type { Accessory } from '../../domain/accessory';
 import type { ShownRoom } from '../../domain/rooms';
 import { SEARCH_FILTERS } from '../../domain/settings';
 import { useStores } from '../../hooks/useApp';
-import { useWindowPane } from '../../hooks/useLayout';
 import { useRoomActions } from '../../hooks/useRooms';
 import { useSearch } from '../../hooks/useSearch';
 import { brand } from '../../theme/colors';
@@ -34,7 +33,6 @@ function renderResult(result: ShownRoom | Accessory): ReactNode {
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings } = useStores();
-  const pane = useWindowPane();
   const filter = useStore(settings, ({ searchFilter }) => searchFilter);
   const [query, setQuery] = useState('');
   const { rooms, accessories } = useSearch(query, filter);
@@ -50,7 +48,7 @@ export function SearchScreen(): ReactNode {
       headerField={<SearchField value={query} onChange={setQuery} />}
     >
       <View style={styles.filters}>
-        <ChipRow pane={pane}>
+        <ChipRow>
           {SEARCH_FILTERS.map((searchFilter) => (
             <Chip
               key={searchFilter}

@@ -65,7 +65,8 @@ export function findCharacteristic(
     typeof raw === 'object' &&
     raw !== null &&
     'type' in raw &&
-    shortType(String(raw.type)) === wanted;
+    typeof raw.type === 'string' &&
+    shortType(raw.type) === wanted;
   const raw = service?.characteristics.find(isWanted);
   return raw ? characteristic.safeParse(raw).data : undefined;
 }
