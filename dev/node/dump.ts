@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { validRows } from '../../src/services/validRows';
 
 const limit = z.number().optional().catch(undefined);
 
@@ -19,10 +20,10 @@ const service = z.object({
   type: z.string(),
   /** Not part of HAP: stands for the Home app's "Display As". */
   associatedType: z.string().optional(),
-  characteristics: z.array(characteristic),
+  characteristics: validRows(characteristic).catch([]),
 });
 
-const accessories = z.array(z.object({ aid: z.number(), services: z.array(service) })).min(1);
+const accessories = z.array(z.object({ aid: z.number(), services: validRows(service) })).min(1);
 const wrapped = z.object({ accessories: z.unknown() });
 
 export type DumpCharacteristic = z.infer<typeof characteristic>;

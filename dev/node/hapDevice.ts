@@ -35,7 +35,7 @@ const STANDARD_TYPES = new Map(
     .map((type) => [shortType(type.UUID), type]),
 );
 
-export function idOf({ aid }: DumpAccessory, { iid }: { iid: number }): string {
+function idOf({ aid }: DumpAccessory, { iid }: { iid: number }): string {
   return `${aid}.${iid}`;
 }
 

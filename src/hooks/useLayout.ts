@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '../domain/range';
 import { size, space } from '../theme/metrics';
-import { LARGE_TEXT_SCALE } from '../theme/typography';
+import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE } from '../theme/typography';
 import { useServices } from './useApp';
 
 /** A column of the window: its width, and the padding that keeps content off its edges. */
@@ -26,8 +27,12 @@ export function useIsUnfolded(): boolean {
   return useWindowDimensions().width >= size.unfolded;
 }
 
+export function useTextScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAX_TEXT_SCALE);
+}
+
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  return useTextScale() >= LARGE_TEXT_SCALE;
 }
 
 export function sidesOf({ gutter }: Pane): { paddingHorizontal: number } {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '../services/Services';
 
-export interface Toast {
+interface Toast {
   id: number;
   tone: 'success' | 'info' | 'error';
   text: string;

@@ -14,6 +14,9 @@ export const typography = {
   small: { fontSize: 12, fontWeight: '600', fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
+/** Text stops growing here, where a long word still fits on one line of a row. */
+export const MAX_TEXT_SCALE = 2.2;
+
 /** Bars that can't scroll stop growing here, or they would leave no room for the content. */
 export const BAR_TEXT_SCALE = 1.35;
 

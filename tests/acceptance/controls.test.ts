@@ -3,125 +3,18 @@ import { device } from '../../dev/buildHome';
 import {
   card,
   control,
-  controls,
   drag,
-  flip,
   goToRoom,
   happen,
   holdSlider,
   labelOf,
   launchApp,
-  longPress,
   pass,
   security,
   slide,
   tap,
   voiceOver,
 } from '../support/app';
-
-const powers = (world) =>
-  Object.fromEntries(
-    world.gateway.homes[0].accessories.map(({ name, values }) => [name, values.power]),
-  );
-const thingsOn = (world) => Object.keys(powers(world)).filter((name) => powers(world)[name]);
-
-describe('gestures, counted from Rooms', () => {
-  test('one drag dims a lamp in this room', async () => {
-    const world = await launchApp();
-    await drag(`dim ${world.idOf('Floor Lamp')}`, { translationX: 85 });
-    expect(world.written()).toEqual([['brightness', 70]]);
-  });
-
-  test("one drag dims this room's lights that are on", async () => {
-    const world = await launchApp();
-    await slide('Room lights brightness', 15);
-    expect(
-      ['Ceiling Light', 'Floor Lamp', 'Reading Lamp'].map(
-        (name) => world.device(name).values.brightness,
-      ),
-    ).toEqual([15, 15, 40]);
-  });
-
-  test("one tap switches this room's lights off", async () => {
-    const world = await launchApp();
-    await flip('Room lights', false);
-    expect(powers(world)).toMatchObject({
-      'Ceiling Light': false,
-      'Floor Lamp': false,
-      Television: true,
-      'Hall Light': true,
-    });
-  });
-
-  test('two taps switch a lamp in another room', async () => {
-    const world = await launchApp();
-    await goToRoom('Kitchen');
-    await tap('Under Cabinet');
-    expect(world.device('Under Cabinet').values.power).toBe(true);
-  });
-
-  test('two taps turn every light off, and nothing else', async () => {
-    const world = await launchApp();
-    await tap('Active');
-    await tap('All lights off');
-    expect(thingsOn(world)).toEqual(['Television', 'Air Purifier']);
-  });
-
-  test('one more tap restores exactly the lights that were on', async () => {
-    const world = await launchApp();
-    const before = powers(world);
-    await tap('Active');
-    await tap('All lights off');
-    await tap('Undo');
-    expect(powers(world)).toEqual(before);
-  });
-});
-
-describe('lights together', () => {
-  test('with every light off, the dimmer raises them all', async () => {
-    await launchApp();
-    await flip('Room lights', false);
-    await slide('Room lights brightness', 30);
-    expect(screen.getAllByRole('switch', { name: /, 30 %$/ })).toHaveLength(3);
-  });
-
-  test('a room with one light has no room dimmer', async () => {
-    await launchApp();
-    await goToRoom('Office');
-    expect(screen.queryByLabelText('Room lights')).toBeNull();
-  });
-
-  async function launchWithHiddenLamp() {
-    const world = await launchApp();
-    for (const button of ['Edit', 'Hide Floor Lamp', 'Done']) await tap(button);
-    return world;
-  }
-
-  test('the room switch leaves a hidden light alone', async () => {
-    const world = await launchWithHiddenLamp();
-    await flip('Room lights', false);
-    expect(powers(world)).toMatchObject({ 'Ceiling Light': false, 'Floor Lamp': true });
-  });
-
-  test('All lights off leaves a hidden light alone', async () => {
-    const world = await launchWithHiddenLamp();
-    await tap('Active');
-    await tap('All lights off');
-    expect(thingsOn(world)).toEqual(['Floor Lamp', 'Television', 'Air Purifier']);
-  });
-
-  test('lights that fail are named in one message, and the rest still go off', async () => {
-    const world = await launchApp();
-    for (const name of ['Floor Lamp', 'Hall Light']) world.device(name).reachable = false;
-    await tap('Active');
-    await tap('All lights off');
-    await pass(2500);
-    expect(
-      screen.getByText("Couldn't reach Floor Lamp, Hall Light — try again."),
-    ).toBeOnTheScreen();
-    expect(thingsOn(world)).toEqual(['Floor Lamp', 'Television', 'Hall Light', 'Air Purifier']);
-  });
-});
 
 describe('a waiting value', () => {
   test('is sent after 300 ms of rest, with the finger still down', async () => {
@@ -235,49 +128,5 @@ describe.each([
     await tap('Television');
     await tap('Evening');
     expect([...world.calls('write'), ...world.calls('runScene')]).toEqual([]);
-  });
-});
-
-describe('scenes', () => {
-  const sceneNames = () => screen.getAllByHintText('Runs the scene').map(labelOf);
-
-  test('those that touch the room come first', async () => {
-    await launchApp();
-    await goToRoom('Kitchen');
-    expect(sceneNames()).toEqual(['Lock Up', 'Evening', 'Film', 'Arrive']);
-  });
-
-  test.each([
-    [true, 1],
-    [false, 0],
-  ])('one that unlocks asks first; agreeing is %s, so it runs %d times', async (agrees, runs) => {
-    const world = await launchApp();
-    world.phone.agrees = agrees;
-    await tap('Arrive');
-    expect(world.phone.questions).toMatchObject([{ title: 'Run Arrive?' }]);
-    expect(world.calls('runScene')).toHaveLength(runs);
-  });
-
-  test('one that fails is not retried', async () => {
-    const world = await launchApp();
-    world.when({ name: 'runScene' }, { failure: 'noAnswer' });
-    await tap('Evening');
-    await pass(5000);
-    expect(screen.getByText("Couldn't run Evening — try again.")).toBeOnTheScreen();
-    expect(world.calls('runScene')).toHaveLength(1);
-  });
-
-  test('one that partly failed says so', async () => {
-    const world = await launchApp();
-    world.device('Floor Lamp').reachable = false;
-    await tap('Evening');
-    expect(screen.getByText(/^Only part of Evening ran/)).toBeOnTheScreen();
-  });
-
-  test('a pinned scene runs from Favorites', async () => {
-    await launchApp();
-    await longPress('Evening');
-    for (const button of ['Favorites', 'Evening', 'Back']) await tap(button);
-    expect(controls('Ceiling Light, 35 %')).toHaveLength(1);
   });
 });

@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../App';
 import { FakeCameraView } from '../../dev/FakeCameraView';
+import { hapDevice, realHome, service } from './hap';
 import { createWorld, elapse } from './world';
 
 /** Does something outside React, and lets the app catch up. */
@@ -40,14 +41,20 @@ export async function launchApp(options = {}) {
   return world;
 }
 
+/** Mounts the whole app on the real gateway, with one hap-nodejs device named Unit. */
+export async function launchWith(Type, characteristics, unit = 'celsius') {
+  const home = realHome(hapDevice('Unit', service(Type, characteristics)));
+  await launchApp({ gateway: home.gateway, before: ({ phone }) => (phone.unit = unit) });
+  return home;
+}
+
 export async function relaunch(world) {
   screen.unmount();
   await mount(world);
 }
 
 /** Matches a label that is the name alone, or the name and then its state. */
-export const named = (name) =>
-  new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|[,:] )`);
+const named = (name) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}($|[,:] )`);
 
 const TAPPABLE = /button|switch|radio/;
 export const control = (name, scope = screen) => scope.getByRole(TAPPABLE, { name: named(name) });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { BAR_TEXT_SCALE, typography } from '../../theme/typography';
+import { BAR_TEXT_SCALE, MAX_TEXT_SCALE, typography } from '../../theme/typography';
 
 interface Props extends TextProps {
   variant: keyof typeof typography;
@@ -15,7 +15,7 @@ export function AppText({ variant, color, quiet, inBar, style, ...text }: Props)
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : MAX_TEXT_SCALE}
       style={[
         typography[variant],
         { color: color ?? (quiet ? theme.textQuiet : theme.text) },

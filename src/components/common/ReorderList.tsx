@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { moveTo } from '../../domain/collections';
-import { useIsLargeText, type Pane } from '../../hooks/useLayout';
+import { useIsLargeText, useTextScale, type Pane } from '../../hooks/useLayout';
 import { useReorder } from '../../hooks/useReorder';
 import { ReorderRow, type ReorderItem } from './ReorderRow';
 
@@ -18,10 +18,10 @@ const LINE_HEIGHT = 18;
 
 /** The one drag list, for rooms, tiles and favorites. Only rows near the screen are mounted. */
 export function ReorderList({ items, pane, onReorder }: Props): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const [listHeight, setListHeight] = useState(height);
   const titleLines = useIsLargeText() ? 3 : 1;
-  const rowHeight = Math.round(ROW_PADDING + (titleLines + 1) * LINE_HEIGHT * fontScale);
+  const rowHeight = Math.round(ROW_PADDING + (titleLines + 1) * LINE_HEIGHT * useTextScale());
   const viewport = listHeight - pane.bottom;
   const ids = items.map(({ id }) => id);
   const { scroller, onScroll, firstVisible, heldId, ...drag } = useReorder({

@@ -7,7 +7,7 @@ import { Chip } from '../common/Chip';
 import { RoomStrip } from './RoomStrip';
 import { useRoomButton } from './useRoomButton';
 
-export const PILLS_HEIGHT = size.touch + space.sm;
+const PILLS_HEIGHT = size.touch + space.sm;
 
 function RoomPill({ room }: { room: ShownRoom }): ReactNode {
   const { isSelected, icon, tone, touchable } = useRoomButton(room);

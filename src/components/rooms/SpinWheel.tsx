@@ -53,7 +53,15 @@ function WheelStop({ room, position, wheelRadius }: StopProps): ReactNode {
           <Icon name={icon} size={20} color={room.locked ? tone.ink : tone.onSolid} />
         </View>
         {showName && (
-          <AppText variant="small" inBar quiet={!isSelected} numberOfLines={1} style={styles.name}>
+          <AppText
+            variant="small"
+            inBar
+            quiet={!isSelected}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+            style={styles.name}
+          >
             {room.name}
           </AppText>
         )}

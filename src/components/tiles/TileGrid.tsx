@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Accessory } from '../../domain/accessory';
 import { packRows, type GridCell } from '../../domain/grid';
 import type { Scene } from '../../domain/home';
 import { useStores } from '../../hooks/useApp';
-import { sidesOf, type Pane } from '../../hooks/useLayout';
+import { sidesOf, useTextScale, type Pane } from '../../hooks/useLayout';
 import { size, space } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { SceneTile } from './Scenes';
@@ -26,14 +26,14 @@ interface Props {
 
 /** Live tiles in as many columns as fit the pane and the text size. */
 export function TileGrid({ sections, pane, showRooms, spotlight, header }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const rooms = useStore(useStores().rooms, ({ byId }) => byId);
   const list = useRef<FlashListRef<Row>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
 
   const grid = {
     width: pane.width - 2 * pane.gutter,
-    minColumnWidth: size.tileWidth * Math.max(1, fontScale),
+    minColumnWidth: size.tileWidth * textScale,
     gap: space.gap,
   };
   const isWide = (item: Item): boolean =>

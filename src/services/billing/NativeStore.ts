@@ -3,7 +3,7 @@ export interface NativeTransaction {
   revoked: boolean;
 }
 
-export interface NativeStoreEvents {
+interface NativeStoreEvents {
   onTransaction: () => void;
 }
 

@@ -26,7 +26,7 @@ export interface Snapshot {
   takenAt: number;
 }
 
-export interface CameraStream {
+interface CameraStream {
   /** Resolves to a handle once pictures flow. */
   started: Promise<string>;
   stop: () => void;
