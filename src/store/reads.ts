@@ -68,10 +68,10 @@ export function createReads(
   }
 
   function enqueueAll(list: LiveAccessory[]): void {
-    // Paused, or the first few would start before more urgent ones had joined.
-    queue.pause();
-    for (const accessory of list) enqueue(accessory.id, priorityOf(accessory));
-    queue.start();
+    // Sorted first, because the queue starts on whatever joins it first.
+    const ranked = list.map((accessory) => ({ id: accessory.id, priority: priorityOf(accessory) }));
+    ranked.sort((a, b) => b.priority - a.priority);
+    for (const { id, priority } of ranked) enqueue(id, priority);
   }
 
   function stop(): void {
