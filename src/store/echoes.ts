@@ -11,7 +11,7 @@ export interface Echoes {
 
 interface Fade {
   goal: Value;
-  /** The device reported something else, so it must be asked once the fade is over. */
+  /** The device may hold something else, so it must be asked once the fade is over. */
   disputed: boolean;
   timer: ReturnType<typeof setTimeout>;
 }
@@ -36,7 +36,8 @@ export function createEchoes({
     written(id, type, value, sentAt) {
       const heard = reports.heardSince(id, type, sentAt);
       // A report that came while the write was out may be from before it landed, or after.
-      const disputed = heard && accessories.get(id)?.values[type] !== value;
+      const contradicted = heard && accessories.get(id)?.values[type] !== value;
+      const disputed = contradicted || reports.isOutdated(id, sentAt);
       reports.confirm(id, type, value);
 
       if (!FADING.includes(type)) {

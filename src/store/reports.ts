@@ -20,6 +20,8 @@ export interface Reports {
   /** The device is there, but would not give this value. */
   forget: (id: string, type: CharacteristicType, askedAt: Moment) => void;
   heardSince: (id: string, type: CharacteristicType, moment: Moment) => boolean;
+  /** The app has lost sight of the device since then, so it may have missed a change. */
+  isOutdated: (id: string, moment: Moment) => boolean;
   /** Marks the device offline unless it has said anything since. */
   noAnswer: (id: string, askedAt: Moment) => void;
   setReachable: (id: string, reachable: boolean) => void;
@@ -63,6 +65,7 @@ export function createReports(accessories: AccessoryStore): Reports {
   return {
     now,
     heardSince,
+    isOutdated,
     setReachable,
 
     confirm(id, type, value, asOf = now()) {

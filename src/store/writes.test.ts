@@ -121,3 +121,14 @@ test('a lamp that was given a colour keeps it when its white resets', async () =
   gateway.change(idOf('Floor Lamp'), 'colorTemp', 153);
   expect(lampColorOf(live('Floor Lamp'))).toEqual({ hue: 120, saturation: 100 });
 });
+
+test('a success that spans a spell in the background does not hide a change made meanwhile', async () => {
+  const { set, when, phone, device: real, live } = await launch({ replyMs: 3000 });
+  when({ name: 'read' }, { replyMs: 4000 });
+  await set({ power: false });
+  phone.setPresence('background');
+  real('Floor Lamp').values = { ...real('Floor Lamp').values, power: true };
+  phone.setPresence('active');
+  await elapse(20_000);
+  expect(live('Floor Lamp').values.power).toBe(true);
+});
