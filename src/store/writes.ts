@@ -105,13 +105,16 @@ export function createWrites(
     const underWay: Promise<unknown>[] = [];
 
     function sendTogether(writes: Write[]): Promise<unknown> {
-      const sending = writes.map(async (write) => (await send(write)) || failedIds.add(write.id));
+      const sending = writes.map(async (write) => {
+        if (!(await send(write))) failedIds.add(write.id);
+      });
       underWay.push(...sending);
       return Promise.all(sending);
     }
 
     for (const writes of changes.map(stage)) queue.add(() => sendTogether(writes)).catch(ignore);
     await queue.onIdle();
+    // Slow writes have left the queue, but are not done.
     await Promise.all(underWay);
 
     const names = accessories.pick([...failedIds]).map(({ name }) => name);

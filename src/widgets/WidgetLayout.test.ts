@@ -4,7 +4,7 @@ import vm from 'node:vm';
 import stored from '../../tests/fixtures/widget-snapshot-1.json';
 import { AWKWARD_NAMES } from '../../tests/support/names';
 import { elapse, launchStores } from '../../tests/support/world';
-import { NAVY_GRADIENT } from '../theme/colors';
+import { brand, NAVY_GRADIENT } from '../theme/colors';
 import { timelineOf } from './snapshot';
 import { WidgetLayout } from './WidgetLayout';
 
@@ -100,6 +100,13 @@ test('with no props it draws outlines and no state', () => {
 test("the background is the app's navy", () => {
   const background = draw({}).modifiers.find(({ $type }) => $type === 'containerBackground');
   expect(background.style.colors).toEqual(NAVY_GRADIENT);
+});
+
+test("text and symbols take the app's colours", () => {
+  const styles = draw(stored).modifiers.filter(({ $type }) => $type === 'foregroundStyle');
+  expect(new Set(styles.map(({ style }) => style.color))).toEqual(
+    new Set([brand.amber, brand.onNavy, brand.onNavyQuiet]),
+  );
 });
 
 test.each(AWKWARD_NAMES)('the name %# is drawn as typed', (label) => {
